@@ -1,0 +1,47 @@
+const { defineConfig } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
+const globals = require("globals");
+
+const from = (...folders) => folders.map((folder) => `@/${folder}/*`);
+const forbid = (files, group, message) => ({
+  files,
+  rules: { "no-restricted-imports": ["error", { patterns: [{ group, message }] }] },
+});
+const UI = from("app", "components", "hooks");
+
+module.exports = defineConfig([
+  expo,
+  { ignores: ["dist/", "dist-native/", "android/", "ios/", ".expo/", "test-results/"] },
+  { files: ["*.js", "plugins/**", "e2e/**"], languageOptions: { globals: globals.node } },
+  { files: ["tests/**"], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  {
+    files: ["**/*.ts", "**/*.tsx"],
+    ignores: ["tests/**", "e2e/**"],
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/explicit-module-boundary-types": "error",
+    },
+  },
+  forbid(["components/**"], from("app", "services"), "Components reach data through hooks."),
+  forbid(["stores/**"], UI, "Stores know nothing of the screens."),
+  forbid(["services/**"], [...UI, ...from("stores")], "Services sit beneath the stores."),
+  forbid(["lib/**"], [...UI, ...from("stores", "services", "rules")], "Adapters wrap libraries."),
+  {
+    files: ["rules/**", "utils/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            {
+              regex: "^(?!\\./|@/utils/|valibot$|date-fns/|unicode-segmenter/)",
+              message: "Rules are pure: no React, Expo, storage or clock.",
+            },
+          ],
+        },
+      ],
+      "no-restricted-globals": ["error", "Date", "Intl", "window", "setTimeout", "performance"],
+      "no-restricted-properties": ["error", { object: "Math", property: "random" }],
+    },
+  },
+]);
