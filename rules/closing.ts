@@ -1,0 +1,65 @@
+import type { Moment } from "@/utils/times";
+
+import { carryDate, fateOf, missingFrom } from "./draft";
+import { fitOf } from "./fit";
+import { asParked } from "./parking";
+import { Refusal, requireOpen, type ClosedDay, type Planner } from "./planner";
+import type { Day, Decision, Draft, WorkItem } from "./records";
+import { readNote } from "./typed-input";
+
+/** The two halves of a close, which are stored together or not at all. */
+export interface Closing {
+  readonly planner: Planner;
+  readonly closed: ClosedDay;
+}
+
+const SOMEDAY: Decision = { outcome: "parked", until: null };
+
+function endDay(
+  planner: Planner,
+  verdict: Pick<Day, "eveningCharge" | "fitPct" | "note">,
+  decide: (item: WorkItem) => Decision,
+  now: Moment,
+): Closing {
+  const open = requireOpen(planner);
+  const day: Day = { ...open.day, ...verdict, state: "closed", closedAt: now.instant };
+  const { id: dayId, date, morningCharge, eveningCharge, fitPct } = day;
+  const work = open.work.map((item): WorkItem => {
+    if (item.status === "done") return item;
+    const decision = decide(item);
+    const parkedUntil = decision.outcome === "parked" ? decision.until : null;
+    return { ...item, status: decision.outcome, parkedUntil, updatedAt: now.instant };
+  });
+  const carried = work
+    .filter((item) => item.status === "parked")
+    .map((item) => asParked(item, item.parkedUntil, now));
+  return {
+    planner: { ...planner, open: null, parked: [...planner.parked, ...carried] },
+    closed: {
+      day,
+      bands: open.bands,
+      work,
+      entry: eveningCharge && { dayId, date, morningCharge, eveningCharge, fitPct },
+    },
+  };
+}
+
+/** Scores the seats as they stand, and only then applies the draft's decisions. */
+export function closeDay(planner: Planner, draft: Draft, now: Moment): Closing {
+  const open = requireOpen(planner);
+  const carryTo = carryDate(open.day, now.date);
+  const missing = missingFrom(open, draft, carryTo);
+  if (missing) throw new Refusal(missing);
+  const verdict = {
+    eveningCharge: draft.eveningCharge,
+    fitPct: fitOf(open).pct,
+    note: readNote(draft.note).value,
+  };
+  return endDay(planner, verdict, (item) => fateOf(item, draft.decisions, carryTo) ?? SOMEDAY, now);
+}
+
+/** Ends the day with no charge, fit or entry. Of the draft, only the note is kept. */
+export function skipDay(planner: Planner, draft: Draft, now: Moment): Closing {
+  const verdict = { eveningCharge: null, fitPct: null, note: readNote(draft.note).value };
+  return endDay(planner, verdict, () => SOMEDAY, now);
+}

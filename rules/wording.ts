@@ -1,0 +1,68 @@
+import { spellDate, spellNearDate, type LocalDate } from "@/utils/dates";
+
+import { bandAt } from "./contour";
+import type { Band, Charge, LogEntry, Preference, WorkItem } from "./records";
+
+export const CHARGE_NAMES: Record<Charge, string> = { low: "Low", steady: "Steady", high: "High" };
+
+export const PREFERENCE_NAMES: Record<Preference, string> = {
+  lark: "Lark",
+  even: "Even",
+  owl: "Owl",
+};
+
+/** The scale of weight and elevation, from the crest down. */
+export const HEIGHTS = [
+  { height: 5, name: "Crest", suits: "Deep focus: writing, hard problems, decisions" },
+  { height: 4, name: "Upper slope", suits: "Demanding work: design, review, analysis" },
+  { height: 3, name: "Mid slope", suits: "Steady work: meetings, reading" },
+  { height: 2, name: "Lower slope", suits: "Light work: messages, planning" },
+  { height: 1, name: "Trough", suits: "Routine admin: filing, expenses, tidying" },
+] as const;
+
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? "" : "s"}`;
+}
+
+export function shownFit(fitPct: number | null): string {
+  return fitPct === null ? "—" : `${fitPct}%`;
+}
+
+export function spokenFit(fitPct: number | null): string {
+  return fitPct === null ? "no fit" : `fit ${fitPct}%`;
+}
+
+/** Bands are stored from 0 and shown from 1. */
+export function bandName(index: number): string {
+  return `Band ${index + 1}`;
+}
+
+export function describeRoom(openMin: number): string {
+  return openMin < 0 ? `over by ${-openMin} min` : `${openMin} min open`;
+}
+
+export function describeLoad({ weight, minutes }: WorkItem): string {
+  return `Weight ${weight} · ${minutes} min`;
+}
+
+export function describeParkTarget(until: LocalDate | null, today: LocalDate): string {
+  return until === null ? "for Someday" : `until ${spellNearDate(until, today)}`;
+}
+
+function describePlace(item: WorkItem, bands: readonly Band[], today: LocalDate): string {
+  if (item.status === "parked") return `parked ${describeParkTarget(item.parkedUntil, today)}`;
+  if (item.bandIndex === null) return "unseated";
+  const seat = `band ${item.bandIndex + 1} (elev ${bandAt(bands, item.bandIndex).elevation})`;
+  const pin = item.pinned ? "pinned" : "not pinned";
+  return [seat, pin, ...(item.status === "done" ? ["done"] : [])].join(" · ");
+}
+
+/** Work Detail's one-line summary. */
+export function summariseWork(item: WorkItem, bands: readonly Band[], today: LocalDate): string {
+  return `${describeLoad(item)} · ${describePlace(item, bands, today)}`;
+}
+
+export function describeEntry({ date, morningCharge, eveningCharge, fitPct }: LogEntry): string {
+  const charges = `morning ${CHARGE_NAMES[morningCharge]}, evening ${CHARGE_NAMES[eveningCharge]}`;
+  return `${spellDate(date, "full")}, ${charges}, ${spokenFit(fitPct)}`;
+}

@@ -1,0 +1,48 @@
+import { addDays } from "date-fns/addDays";
+import { format } from "date-fns/format";
+import { isValid } from "date-fns/isValid";
+import { parseISO } from "date-fns/parseISO";
+
+/** A calendar date with no time zone, as `YYYY-MM-DD`. Dates compare and sort as strings. */
+export type LocalDate = string;
+
+/** A calendar month, as `YYYY-MM`. */
+export type Month = string;
+
+const PATTERNS = {
+  full: "EEEE d MMMM yyyy",
+  long: "EEEE d MMMM",
+  short: "EEE d MMM",
+  shortWithYear: "EEE d MMM yyyy",
+  dayMonthYear: "d MMMM yyyy",
+  monthYear: "MMMM yyyy",
+  weekday: "EEEE",
+  shortWeekday: "EEE",
+  dayNumber: "d",
+} as const;
+
+export function isLocalDate(text: string): boolean {
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
+}
+
+export function shiftDate(date: LocalDate, days: number): LocalDate {
+  return format(addDays(parseISO(date), days), "yyyy-MM-dd");
+}
+
+export function laterDate(a: LocalDate, b: LocalDate): LocalDate {
+  return a > b ? a : b;
+}
+
+export function monthOf(date: LocalDate): Month {
+  return date.slice(0, 7);
+}
+
+export function spellDate(date: LocalDate | Month, style: keyof typeof PATTERNS): string {
+  return format(parseISO(date), PATTERNS[style]);
+}
+
+/** "Thu 7 Jan", with the year only where leaving it out could mislead. */
+export function spellNearDate(date: LocalDate, today: LocalDate): string {
+  const near = date.slice(0, 4) === today.slice(0, 4);
+  return spellDate(date, near ? "short" : "shortWithYear");
+}

@@ -1,0 +1,28 @@
+import type { LocalDate } from "./dates";
+
+/** A wall-clock time, as `HH:mm`. */
+export type TimeOfDay = string;
+
+/** One reading of the device clock. */
+export interface Moment {
+  readonly date: LocalDate;
+  /** Minutes since local midnight. */
+  readonly minute: number;
+  /** The same moment as an ISO timestamp in UTC, for `createdAt` and its like. */
+  readonly instant: string;
+}
+
+export const MINUTES_PER_DAY = 24 * 60;
+
+export function isTimeOfDay(text: string): boolean {
+  return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+}
+
+export function toMinute(time: TimeOfDay): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+export function toTimeOfDay(minute: number): TimeOfDay {
+  const parts = [Math.floor(minute / 60) % 24, minute % 60];
+  return parts.map((part) => String(part).padStart(2, "0")).join(":");
+}
