@@ -1,0 +1,29 @@
+import { randomUUID } from "expo-crypto";
+import type { View } from "react-native";
+
+import { asyncStorage } from "@/lib/async-storage";
+import { readClock } from "@/lib/clock";
+import { otherTabs } from "@/lib/other-tabs";
+import type { Moment } from "@/utils/times";
+
+import type { JournalDevice } from "./journal";
+import { captureImage, eraseSnapshots, shareImage } from "./snapshot";
+
+/** Everything that the app takes from the world. Tests hand in their own. */
+export interface Device extends JournalDevice {
+  readonly clock: () => Moment;
+  readonly newId: () => string;
+  readonly captureImage: (view: View, fileName: string) => Promise<string>;
+  readonly shareImage: (uri: string) => Promise<void>;
+}
+
+// The arrows keep each library from loading until it is called.
+export const realDevice: Device = {
+  store: asyncStorage,
+  otherTabs,
+  clock: readClock,
+  newId: () => randomUUID(),
+  captureImage: (view, fileName) => captureImage(view, fileName),
+  shareImage: (uri) => shareImage(uri),
+  eraseFiles: () => eraseSnapshots(),
+};

@@ -1,0 +1,15 @@
+import type { View } from "react-native";
+import { captureRef } from "react-native-view-shot";
+
+/** The image lives in memory alone, so a browser has nothing to erase. */
+export function eraseSnapshots(): void {}
+
+/** The file name rides in the URI's fragment, as it rides in the path on a phone. */
+export async function captureImage(view: View, fileName: string): Promise<string> {
+  return `${await captureRef(view, { result: "data-uri" })}#${fileName}`;
+}
+
+export async function shareImage(uri: string): Promise<void> {
+  const [href, download] = uri.split("#");
+  Object.assign(document.createElement("a"), { href, download }).click();
+}

@@ -1,0 +1,77 @@
+import * as v from "valibot";
+
+import {
+  BAND_COUNT,
+  bandSchema,
+  daySchema,
+  logEntrySchema,
+  settingsSchema,
+  workItemSchema,
+  type Band,
+  type Day,
+  type WorkItem,
+} from "@/rules/records";
+
+/** Stored data that this version can't use. It is reported and left as it is. */
+export class UnusableData extends Error {
+  constructor(
+    readonly reason: "damaged" | "newer",
+    readonly key: string,
+  ) {
+    super(
+      reason === "newer"
+        ? "Your data was saved by a newer version of this app. Update the app to open it."
+        : `Part of your saved data (${key}) is damaged and can't be read.`,
+    );
+  }
+}
+
+export function decode<T>(key: string, text: string | null, schema: v.GenericSchema<T>): T {
+  try {
+    return v.parse(schema, JSON.parse(text ?? ""));
+  } catch {
+    throw new UnusableData("damaged", key);
+  }
+}
+
+export function bandsBelongTo(day: Day, bands: readonly Band[]): boolean {
+  return (
+    bands.length === BAND_COUNT &&
+    bands.every((band, index) => band.index === index && band.dayId === day.id)
+  );
+}
+
+const listOf = <T>(record: v.GenericSchema<T>, holds: (item: T) => boolean) =>
+  v.pipe(v.array(record), v.everyItem(holds), v.readonly());
+
+const isOnOpenDay = ({ status, bandIndex }: WorkItem) =>
+  bandIndex === null ? status === "unseated" : status === "seated" || status === "done";
+
+const isDetached = ({ status, dayId, bandIndex }: WorkItem) =>
+  status === "parked" && dayId === null && bandIndex === null;
+
+const hasOutcome = ({ status }: WorkItem) => status !== "seated" && status !== "unseated";
+
+/** The keys that hold what can still change, each with the shape of its value. */
+export const liveSchemas = {
+  settings: settingsSchema,
+  days: listOf(daySchema, (day) => day.state === "open"),
+  bands: v.pipe(v.array(bandSchema), v.readonly()),
+  workItems: listOf(workItemSchema, isOnOpenDay),
+  parkedItems: listOf(workItemSchema, isDetached),
+};
+
+export const closedDaySchema = v.pipe(
+  v.strictObject({
+    day: daySchema,
+    bands: liveSchemas.bands,
+    work: listOf(workItemSchema, hasOutcome),
+    entry: v.nullable(logEntrySchema),
+  }),
+  v.check(
+    ({ day, bands, entry }) =>
+      day.state === "closed" &&
+      bandsBelongTo(day, bands) &&
+      (entry ? entry.dayId === day.id && entry.date === day.date : day.eveningCharge === null),
+  ),
+);
