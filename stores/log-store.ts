@@ -1,0 +1,79 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { LogEntry } from "@/rules/records";
+import { TREND_LENGTH } from "@/rules/trend";
+import type { Repository } from "@/services/repository";
+import type { Month } from "@/utils/dates";
+
+export type LogRow =
+  | { readonly kind: "month"; readonly month: Month; readonly damaged: boolean }
+  | { readonly kind: "day"; readonly entry: LogEntry; readonly note: string | null };
+
+export interface LogState {
+  /** Newest first; null until the Log is first read. */
+  readonly rows: readonly LogRow[] | null;
+  /** The months after `rows`, still to be read. */
+  readonly older: readonly Month[];
+  /** True when a day may have closed since `rows` was read. */
+  readonly stale: boolean;
+  readonly failed: boolean;
+  /** The id of the day that was just closed. */
+  readonly marked: string | null;
+}
+
+export interface LogStore extends StoreApi<LogState> {
+  /** Reads the newest months, as many as the trend needs. */
+  load(): Promise<void>;
+  loadOlder(): Promise<void>;
+  forget(): void;
+}
+
+const UNREAD: LogState = { rows: null, older: [], stale: true, failed: false, marked: null };
+
+export function createLogStore(repository: Repository): LogStore {
+  const store = createStore<LogState>(() => UNREAD);
+  /** The read under way. One that has been replaced publishes nothing. */
+  let reading: object | null = null;
+
+  async function read(before: readonly LogRow[], months: Promise<readonly Month[]>): Promise<void> {
+    const ticket = {};
+    reading = ticket;
+    let outcome: Partial<LogState>;
+    try {
+      const older = [...(await months)];
+      const rows = [...before];
+      let entries = 0;
+      for (let month = older.shift(); month; month = older.shift()) {
+        const { days, damaged } = await repository.getMonth(month);
+        const logged = days.flatMap(({ entry, day }): LogRow[] =>
+          entry ? [{ kind: "day", entry, note: day.note }] : [],
+        );
+        if (damaged || logged.length > 0) rows.push({ kind: "month", month, damaged }, ...logged);
+        entries += logged.length;
+        if (entries >= TREND_LENGTH) break;
+      }
+      outcome = { rows, older, failed: false };
+    } catch {
+      outcome = { failed: true };
+    }
+    if (reading !== ticket) return;
+    reading = null;
+    store.setState(outcome);
+  }
+
+  return {
+    ...store,
+    load() {
+      store.setState({ stale: false });
+      return read([], repository.listMonths());
+    },
+    async loadOlder() {
+      const { rows, older, failed } = store.getState();
+      if (rows && older.length > 0 && !reading && !failed) await read(rows, Promise.resolve(older));
+    },
+    forget() {
+      reading = null;
+      store.setState(UNREAD);
+    },
+  };
+}
