@@ -1,4 +1,4 @@
-import { spellDate, spellNearDate, type LocalDate } from "@/utils/dates";
+import { shiftDate, spellDate, spellNearDate, type LocalDate } from "@/utils/dates";
 
 import { bandAt } from "./contour";
 import type { Band, Charge, LogEntry, Preference, WorkItem } from "./records";
@@ -65,4 +65,25 @@ export function summariseWork(item: WorkItem, bands: readonly Band[], today: Loc
 export function describeEntry({ date, morningCharge, eveningCharge, fitPct }: LogEntry): string {
   const charges = `morning ${CHARGE_NAMES[morningCharge]}, evening ${CHARGE_NAMES[eveningCharge]}`;
   return `${spellDate(date, "full")}, ${charges}, ${spokenFit(fitPct)}`;
+}
+
+export function shortLoad({ weight, minutes }: WorkItem): string {
+  return `W${weight} · ${minutes} min`;
+}
+
+/** A ridge chart in words, for a screen reader. */
+export function describeContour(
+  bands: readonly Pick<Band, "index" | "elevation">[],
+  work: readonly WorkItem[],
+): string {
+  const seated = work.filter((item) => bands.some((band) => band.index === item.bandIndex));
+  const contour = `Ridge with elevations ${bands.map((band) => band.elevation).join(", ")}`;
+  return seated.length === 0 ? contour : `${contour}, and ${counted(seated.length, "item")} seated`;
+}
+
+export function nameParkedGroup(until: LocalDate | null, today: LocalDate): string {
+  if (until === null) return "Someday";
+  const date = spellNearDate(until, today);
+  if (until <= today) return `Due · ${date}`;
+  return until === shiftDate(today, 1) ? `Tomorrow · ${date}` : date;
 }

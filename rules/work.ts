@@ -49,12 +49,22 @@ export function newWork(facts: WorkFacts, dayId: string, now: Moment): WorkItem 
   };
 }
 
+/** The form as it opens: on `item`, or on new work. */
+export function inputFor(item: WorkItem | undefined): WorkInput {
+  if (!item) return { title: "", minutes: "30", weight: 3, pinned: false, seat: "auto" };
+  const { title, minutes, weight, pinned } = item;
+  return { title, minutes: String(minutes), weight, pinned, seat: "keep" };
+}
+
+export function inputProblem({ title, minutes }: WorkInput): string | null {
+  return readTitle(title).problem ?? readMinutes(minutes).problem;
+}
+
 function readFacts(input: WorkInput): Pick<WorkItem, "title" | "weight" | "minutes"> {
-  const title = readTitle(input.title);
-  const minutes = readMinutes(input.minutes);
-  const problem = title.problem ?? minutes.problem;
+  const problem = inputProblem(input);
   if (problem) throw new Refusal(problem);
-  return { title: title.value, weight: input.weight, minutes: minutes.value };
+  const { title, weight, minutes } = input;
+  return { title: readTitle(title).value, weight, minutes: readMinutes(minutes).value };
 }
 
 function inBand(item: WorkItem, bandIndex: number): WorkItem {

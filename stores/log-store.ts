@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { LogEntry } from "@/rules/records";
-import { TREND_LENGTH } from "@/rules/trend";
+import { TREND_LENGTH, trendOf } from "@/rules/trend";
 import type { Repository } from "@/services/repository";
 import type { Month } from "@/utils/dates";
 
@@ -12,6 +12,8 @@ export type LogRow =
 export interface LogState {
   /** Newest first; null until the Log is first read. */
   readonly rows: readonly LogRow[] | null;
+  /** The latest entries, oldest first. */
+  readonly trend: readonly LogEntry[];
   /** The months after `rows`, still to be read. */
   readonly older: readonly Month[];
   /** True when a day may have closed since `rows` was read. */
@@ -28,7 +30,14 @@ export interface LogStore extends StoreApi<LogState> {
   forget(): void;
 }
 
-const UNREAD: LogState = { rows: null, older: [], stale: true, failed: false, marked: null };
+const UNREAD: LogState = {
+  rows: null,
+  trend: [],
+  older: [],
+  stale: true,
+  failed: false,
+  marked: null,
+};
 
 export function createLogStore(repository: Repository): LogStore {
   const store = createStore<LogState>(() => UNREAD);
@@ -53,6 +62,12 @@ export function createLogStore(repository: Repository): LogStore {
         if (entries >= TREND_LENGTH) break;
       }
       outcome = { rows, older, failed: false };
+      if (before.length === 0) {
+        outcome = {
+          ...outcome,
+          trend: trendOf(rows.flatMap((row) => (row.kind === "day" ? row.entry : []))),
+        };
+      }
     } catch {
       outcome = { failed: true };
     }

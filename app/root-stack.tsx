@@ -1,0 +1,65 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+
+import { usePlanner } from "@/hooks/use-stores";
+
+import type { StackRoutes } from "./routes";
+import { LoggedDayScreen } from "./screens/logged-day-screen";
+import { SettingsScreen } from "./screens/settings-screen";
+import { TroubleScreen } from "./screens/trouble-screen";
+import { CloseDaySheet } from "./sheets/close-day-sheet";
+import { DeleteAllSheet } from "./sheets/delete-all-sheet";
+import { DraftParkSheet } from "./sheets/draft-park-sheet";
+import { EarlierDaySheet } from "./sheets/earlier-day-sheet";
+import { EditWorkSheet } from "./sheets/edit-work-sheet";
+import { MorningChargeSheet } from "./sheets/morning-charge-sheet";
+import { OpenDaySheet } from "./sheets/open-day-sheet";
+import { ParkSheet } from "./sheets/park-sheet";
+import { SampleDaySheet } from "./sheets/sample-day-sheet";
+import { WorkDetailSheet } from "./sheets/work-detail-sheet";
+import { Tabs } from "./tabs";
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const SHEET = {
+  presentation: "transparentModal",
+  animation: "fade",
+  animationDuration: 150,
+} as const;
+
+/** `getComponent` leaves a screen's code unloaded until it is first shown. */
+export function RootStack(): ReactElement {
+  const stage = usePlanner(({ trouble, planner }) =>
+    trouble ? "trouble" : planner.settings ? "planning" : "firstRun",
+  );
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {stage === "trouble" && <Stack.Screen name="Trouble" getComponent={() => TroubleScreen} />}
+      {stage === "firstRun" && <Stack.Screen name="FirstRun" getComponent={() => SettingsScreen} />}
+      {stage === "planning" && (
+        <>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+          <Stack.Screen name="LoggedDay" getComponent={() => LoggedDayScreen} />
+          <Stack.Group screenOptions={SHEET}>
+            <Stack.Screen name="OpenDay" getComponent={() => OpenDaySheet} />
+            <Stack.Screen name="EarlierDay" getComponent={() => EarlierDaySheet} />
+            <Stack.Screen name="MorningCharge" getComponent={() => MorningChargeSheet} />
+            <Stack.Screen name="SampleDay" getComponent={() => SampleDaySheet} />
+            <Stack.Screen name="EditWork" getComponent={() => EditWorkSheet} />
+            <Stack.Screen name="WorkDetail" getComponent={() => WorkDetailSheet} />
+            <Stack.Screen name="Park" getComponent={() => ParkSheet} />
+            <Stack.Screen name="CloseDay" getComponent={() => CloseDaySheet} />
+            <Stack.Screen name="DraftPark" getComponent={() => DraftParkSheet} />
+          </Stack.Group>
+        </>
+      )}
+      <Stack.Screen
+        name="DeleteAll"
+        navigationKey={stage}
+        options={SHEET}
+        getComponent={() => DeleteAllSheet}
+      />
+    </Stack.Navigator>
+  );
+}

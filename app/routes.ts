@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+import type { LocalDate } from "@/utils/dates";
+
+export type TabRoutes = {
+  Ridge: undefined;
+  Parked: undefined;
+  Log: undefined;
+  Legend: undefined;
+};
+
+export type StackRoutes = {
+  Trouble: undefined;
+  FirstRun: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Settings: undefined;
+  LoggedDay: { date: LocalDate };
+  OpenDay: undefined;
+  EarlierDay: { dayId: string };
+  MorningCharge: undefined;
+  SampleDay: undefined;
+  EditWork: { id: string } | undefined;
+  WorkDetail: { id: string };
+  Park: { id: string };
+  CloseDay: { dayId: string };
+  DraftPark: { id: string };
+  DeleteAll: undefined;
+};
+
+export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+// Gives `useNavigation()` these routes everywhere.
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+
+import { ParkedRow } from "@/components/parked/parked-row";
+import { Desk } from "@/components/ui/desk";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Heading } from "@/components/ui/heading";
+import { ListPage } from "@/components/ui/list-page";
+import { UndoArea } from "@/components/work/undo-area";
+import { usePlanner, useToday } from "@/hooks/use-stores";
+import { groupParked } from "@/rules/parking";
+import type { WorkItem } from "@/rules/records";
+import { nameParkedGroup } from "@/rules/wording";
+
+/** A group's heading, or one of its items. */
+type Row = string | WorkItem;
+
+export function ParkedScreen(): ReactElement {
+  const parked = usePlanner(({ planner }) => planner.parked);
+  const today = useToday();
+  const rows = groupParked(parked).flatMap(({ until, items }): Row[] => [
+    nameParkedGroup(until, today),
+    ...items,
+  ]);
+  return (
+    <Desk>
+      <UndoArea>
+        <ListPage
+          testID="parked-list"
+          data={rows}
+          keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
+          renderItem={({ item: row }) =>
+            typeof row === "string" ? <Heading text={row} /> : <ParkedRow item={row} />
+          }
+          ListHeaderComponent={<Heading main text="Parked" />}
+          ListEmptyComponent={
+            <EmptyState
+              icon="inventory"
+              message="Nothing parked."
+              next="Work that you park waits here for its day."
+            />
+          }
+        />
+      </UndoArea>
+    </Desk>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+
+import { Button, ButtonRow } from "@/components/ui/button";
+import { FormFooter } from "@/components/ui/form-footer";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { useLeave } from "@/hooks/use-leave";
+import { useSave } from "@/hooks/use-save";
+import { usePlan } from "@/hooks/use-subject";
+import { useActions } from "@/hooks/use-stores";
+import { unfinishedWork } from "@/rules/draft";
+import { counted } from "@/rules/wording";
+import { spellDate } from "@/utils/dates";
+
+import type { RouteProps } from "../routes";
+
+export function EarlierDaySheet({
+  navigation,
+  route,
+}: RouteProps<"EarlierDay">): ReactElement | null {
+  const { dayId } = route.params;
+  const actions = useActions();
+  const leave = useLeave();
+  const { error, submit } = useSave();
+  const plan = usePlan(dayId);
+  if (!plan) return null;
+
+  const left = unfinishedWork(plan.work).length;
+  const footer = (
+    <>
+      <ButtonRow>
+        <Button
+          label="Close that day"
+          kind="primary"
+          onPress={() => navigation.replace("CloseDay", { dayId })}
+        />
+      </ButtonRow>
+      <FormFooter
+        error={error}
+        cancel="Not now"
+        confirm="Skip"
+        kind="plain"
+        onCancel={leave}
+        onConfirm={() => submit(() => actions.skipDay(dayId), leave)}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      dialog
+      title={`${spellDate(plan.day.date, "long")} is still open`}
+      onDismiss={leave}
+      footer={footer}
+    >
+      <Text centred>Close it to log its evening charge and fit.</Text>
+      <Text size="small" tone="quiet" centred>
+        {`Skip ends it with no log entry, and ${left === 0 ? "no work" : counted(left, "item")} will go to Someday.`}
+      </Text>
+    </Sheet>
+  );
+}

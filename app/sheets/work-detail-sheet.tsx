@@ -1,0 +1,81 @@
+import type { ReactElement } from "react";
+
+import { Button, ButtonRow } from "@/components/ui/button";
+import { ErrorLine } from "@/components/ui/error-line";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { BandButtons } from "@/components/work/band-buttons";
+import { useLeave } from "@/hooks/use-leave";
+import { useSave } from "@/hooks/use-save";
+import { useActions, useToday } from "@/hooks/use-stores";
+import { usePlan, useWorkItem } from "@/hooks/use-subject";
+import { hasSeat } from "@/rules/seating";
+import { summariseWork } from "@/rules/wording";
+
+import type { RouteProps } from "../routes";
+
+export function WorkDetailSheet({
+  navigation,
+  route,
+}: RouteProps<"WorkDetail">): ReactElement | null {
+  const { id } = route.params;
+  const actions = useActions();
+  const leave = useLeave();
+  const today = useToday();
+  const { error, save, submit } = useSave();
+  const item = useWorkItem(id);
+  const plan = usePlan(item?.dayId);
+  if (!item) return null;
+
+  const { pinned } = item;
+  const done = item.status === "done";
+  const parked = item.status === "parked";
+  const footer = (
+    <>
+      <ErrorLine message={error} centred />
+      <ButtonRow>
+        <Button label="Close" onPress={leave} />
+      </ButtonRow>
+    </>
+  );
+  return (
+    <Sheet title={item.title} onDismiss={leave} footer={footer}>
+      <Text size="small" centred>
+        {summariseWork(item, plan?.bands ?? [], today)}
+      </Text>
+      {plan && !parked && (
+        <BandButtons
+          plan={plan}
+          seat={item.bandIndex}
+          onMove={(bandIndex) => submit(() => actions.moveWork(id, bandIndex), leave)}
+        />
+      )}
+      <ButtonRow>
+        {hasSeat(item) && (
+          <>
+            <Button
+              label={done ? "Not done" : "Done"}
+              onPress={() => submit(() => actions.setDone(id, !done), leave)}
+            />
+            <Button
+              label={pinned ? "Unpin" : "Pin"}
+              onPress={() => save(() => actions.setPinned(id, !pinned))}
+            />
+          </>
+        )}
+        {!done && (
+          <Button
+            label={parked ? "Change date" : "Park"}
+            onPress={() => navigation.navigate("Park", { id })}
+          />
+        )}
+        <Button label="Edit" onPress={() => navigation.navigate("EditWork", { id })} />
+        <Button
+          label="Delete"
+          kind="danger"
+          onPress={() => submit(() => actions.deleteWork(id), leave)}
+        />
+      </ButtonRow>
+    </Sheet>
+  );
+}

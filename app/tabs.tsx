@@ -1,0 +1,67 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+import type { ReactElement } from "react";
+import { Platform } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { enableScreens } from "react-native-screens";
+
+import { Icon, type IconName } from "@/components/ui/icon";
+import { usePalette } from "@/hooks/use-appearance";
+import { useDayPrompt } from "@/hooks/use-day-prompt";
+
+import type { TabRoutes } from "./routes";
+import { LegendScreen } from "./screens/legend-screen";
+import { LogScreen } from "./screens/log-screen";
+import { ParkedScreen } from "./screens/parked-screen";
+import { RidgeScreen } from "./screens/ridge-screen";
+
+// Off by default in a browser, where the keyboard could then reach the tabs that are not showing.
+enableScreens();
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const BAR_HEIGHT = 56;
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Ridge: "terrain",
+  Parked: "inventory",
+  Log: "menu-book",
+  Legend: "map",
+};
+
+function tabPress(): void {
+  if (Platform.OS === "ios") void impactAsync(ImpactFeedbackStyle.Light);
+}
+
+/** A component of its own, so that the tabs don't render again each time a sheet covers them. */
+function DayPrompt(): null {
+  useDayPrompt();
+  return null;
+}
+
+export function Tabs(): ReactElement {
+  const { quiet } = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <>
+      <DayPrompt />
+      <Tab.Navigator
+        screenListeners={{ tabPress }}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          tabBarAccessibilityLabel: route.name,
+          tabBarAllowFontScaling: false,
+          tabBarInactiveTintColor: quiet,
+          tabBarLabelPosition: "below-icon",
+          tabBarLabelStyle: { fontSize: 12 },
+          tabBarStyle: { height: BAR_HEIGHT + bottom },
+          tabBarIcon: ({ color }) => <Icon name={ICONS[route.name]} color={color} size={28} />,
+        })}
+      >
+        <Tab.Screen name="Ridge" component={RidgeScreen} />
+        <Tab.Screen name="Parked" getComponent={() => ParkedScreen} />
+        <Tab.Screen name="Log" getComponent={() => LogScreen} />
+        <Tab.Screen name="Legend" getComponent={() => LegendScreen} />
+      </Tab.Navigator>
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { useLineStyles } from "@/components/ui/line-styles";
+import { LinkButton } from "@/components/ui/link-button";
+import { Text } from "@/components/ui/text";
+import { useFirstScreenful } from "@/hooks/use-first-screenful";
+import { useStores } from "@/hooks/use-stores";
+import { parkTheRest, unfinishedWork } from "@/rules/draft";
+import type { Plan } from "@/rules/planner";
+import type { LocalDate } from "@/utils/dates";
+
+import { DecisionRow } from "./decision-row";
+
+interface Props {
+  readonly plan: Plan;
+  readonly carryTo: LocalDate;
+}
+
+export function UnfinishedWork({ plan, carryTo }: Props): ReactElement | null {
+  const lines = useLineStyles();
+  const { draft } = useStores();
+  const items = useFirstScreenful(unfinishedWork(plan.work));
+  if (items.length === 0) return null;
+  return (
+    <View>
+      <View style={[lines.spread, lines.ruled]}>
+        <Text role="heading" aria-level={2} bold style={lines.shrink}>
+          Unfinished work
+        </Text>
+        <LinkButton
+          text="Park the rest"
+          onPress={() => draft.edit(parkTheRest(plan, draft.getState().draft.decisions, carryTo))}
+        />
+      </View>
+      {items.map((item) => (
+        <DecisionRow key={item.id} item={item} carryTo={carryTo} />
+      ))}
+    </View>
+  );
+}

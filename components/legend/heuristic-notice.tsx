@@ -1,0 +1,16 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { useLineStyles } from "@/components/ui/line-styles";
+import { Text } from "@/components/ui/text";
+import { HEURISTICS_REVIEWED } from "@/rules/settings";
+
+export function HeuristicNotice(): ReactElement {
+  return (
+    <View style={useLineStyles().panel}>
+      <Text size="small">
+        {`Energy labels are planning heuristics. They are not medical measurements and do not diagnose fatigue, sleep or mood. Last reviewed ${HEURISTICS_REVIEWED}.`}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+
+import { Choices, choicesOf } from "@/components/ui/choices";
+import { Field } from "@/components/ui/field";
+import { usePlanner } from "@/hooks/use-stores";
+import { shapeBands } from "@/rules/contour";
+import type { Charge, Preference } from "@/rules/records";
+import { DEFAULT_SETTINGS } from "@/rules/settings";
+import { CHARGE_NAMES, PREFERENCE_NAMES } from "@/rules/wording";
+
+import { RidgeChart } from "./ridge-chart";
+
+interface Props {
+  readonly charge: Charge;
+  readonly onChange: (charge: Charge) => void;
+  /** An open day's own preference. A new day takes the one in Settings. */
+  readonly preference?: Preference;
+}
+
+/** The choice of morning charge, over the contour that it gives. */
+export function ChargePreview({ charge, onChange, preference }: Props): ReactElement {
+  const settings = usePlanner(({ planner }) => planner.settings ?? DEFAULT_SETTINGS);
+  const shape = preference ?? settings.preference;
+  return (
+    <Field label="Morning charge" aside={`${PREFERENCE_NAMES[shape]} contour`}>
+      <Choices
+        label="Morning charge"
+        choices={choicesOf(CHARGE_NAMES)}
+        value={charge}
+        onChange={onChange}
+      />
+      <RidgeChart bands={shapeBands(shape, charge, settings)} work={[]} />
+    </Field>
+  );
+}

@@ -1,0 +1,53 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { useLineStyles } from "@/components/ui/line-styles";
+import { Text } from "@/components/ui/text";
+import { SPACE } from "@/constants/sizes";
+import { paletteStyles } from "@/hooks/use-appearance";
+import { spellDate, type LocalDate } from "@/utils/dates";
+
+interface Props extends PropsWithChildren {
+  readonly date: LocalDate;
+  /** A control at the far right. */
+  readonly corner?: ReactNode;
+}
+
+/** The top of a day's page. `children` go beneath the weekday. */
+export function DateHeader({ date, corner, children }: Props): ReactElement {
+  const styles = useStyles();
+  const lines = useLineStyles();
+  return (
+    <View style={[lines.spread, styles.header]}>
+      <View style={[lines.shrink, styles.weekday]}>
+        <Text role="heading" aria-level={1} size="display" bold>
+          {spellDate(date, "weekday")}
+        </Text>
+        {children}
+      </View>
+      <View style={[lines.row, lines.shrink]}>
+        <View accessible style={lines.shrink}>
+          <Text size="dayNumber" tone="accent" bold centred>
+            {spellDate(date, "dayNumber")}
+          </Text>
+          <Text size="caption" centred style={styles.month}>
+            {spellDate(date, "monthYear")}
+          </Text>
+        </View>
+        {corner}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  header: {
+    columnGap: 0,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.sm,
+    borderBottomWidth: 1,
+    borderColor: palette.accent,
+  },
+  weekday: { alignItems: "flex-start", gap: 2, paddingTop: SPACE.xs },
+  month: { textTransform: "uppercase", letterSpacing: 1 },
+}));

@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { useLineStyles } from "@/components/ui/line-styles";
+import { Text } from "@/components/ui/text";
+import { Touch } from "@/components/ui/touch";
+import { useToday } from "@/hooks/use-stores";
+import type { Day } from "@/rules/records";
+import { spellDate } from "@/utils/dates";
+
+/** Leads back to the prompt while the open day lies in the past. */
+export function EarlierDayBanner({
+  day: { id, date },
+}: {
+  readonly day: Day;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const { panel } = useLineStyles();
+  if (date >= useToday()) return null;
+  const message = `${spellDate(date, "long")} is still open. Finish it to plan today.`;
+  return (
+    <Touch
+      label={message}
+      onPress={() => navigation.navigate("EarlierDay", { dayId: id })}
+      style={panel}
+    >
+      <Text size="small" tone="accent" bold>
+        {message}
+      </Text>
+    </Touch>
+  );
+}

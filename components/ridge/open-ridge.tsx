@@ -1,0 +1,100 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button, ButtonRow } from "@/components/ui/button";
+import { Choices, choicesOf } from "@/components/ui/choices";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Heading } from "@/components/ui/heading";
+import { useLineStyles } from "@/components/ui/line-styles";
+import { LinkButton } from "@/components/ui/link-button";
+import { Text } from "@/components/ui/text";
+import { SPACE } from "@/constants/sizes";
+import type { Saver } from "@/hooks/use-save";
+import { useActions, useClock, usePlanner } from "@/hooks/use-stores";
+import { bandsInView, currentBand } from "@/rules/contour";
+import type { Plan } from "@/rules/planner";
+import type { RidgeMode } from "@/rules/records";
+import { roomByPart, statusLine } from "@/rules/ridge-parts";
+import { seatedWork, trayWork } from "@/rules/seating";
+import { counted } from "@/rules/wording";
+
+import { EarlierDayBanner } from "./earlier-day-banner";
+import { RidgeChart } from "./ridge-chart";
+import { RidgeHeader } from "./ridge-header";
+import { SummaryStrip } from "./summary-strip";
+import { WorkLines } from "./work-lines";
+
+const MODES = choicesOf<RidgeMode>({ whole: "Whole contour", fromNow: "From now" });
+
+interface Props {
+  readonly plan: Plan;
+  readonly save: Saver["save"];
+}
+
+/** The page of the open day. */
+export function OpenRidge({ plan: { day, bands, work }, save }: Props): ReactElement {
+  const navigation = useNavigation();
+  const actions = useActions();
+  const { panel } = useLineStyles();
+  const mode = usePlanner(({ planner }) => planner.settings?.ridgeMode ?? "whole");
+  const current = useClock((now) => currentBand({ day, bands }, now));
+
+  const inView = bandsInView(bands, mode, current);
+  const seated = seatedWork(work);
+  const shown = seated.filter((item) => inView.some((band) => band.index === item.bandIndex));
+  const tray = trayWork(work);
+  const status = statusLine(bands, work, current);
+
+  const onOpen = (id: string) => navigation.navigate("WorkDetail", { id });
+  const onTick = (id: string, done: boolean) => save(() => actions.setDone(id, done));
+
+  return (
+    <>
+      <RidgeHeader date={day.date} charge={day.morningCharge} />
+      <EarlierDayBanner day={day} />
+      <Choices
+        label="Ridge view"
+        choices={MODES}
+        value={mode}
+        onChange={(next) => save(() => actions.setRidgeMode(next))}
+      />
+      <RidgeChart bands={inView} work={work} current={current} onOpen={onOpen} />
+      <SummaryStrip rooms={roomByPart(bands, inView, work)} />
+      {status && (
+        <View style={[panel, styles.status]}>
+          <Text size="small" tone="accent" bold centred>
+            {status}
+          </Text>
+        </View>
+      )}
+      {tray.length > 0 && (
+        <View>
+          <Heading
+            text="Tray"
+            aside={<LinkButton text="Seat all" onPress={() => save(actions.seatAll)} />}
+          />
+          <WorkLines items={tray} onOpen={onOpen} onTick={onTick} />
+          {shown.length > 0 && <Heading text="Seated" />}
+        </View>
+      )}
+      <WorkLines items={shown} onOpen={onOpen} onTick={onTick} />
+      {shown.length < seated.length && (
+        <Text size="small" tone="quiet" centred>
+          {`${counted(seated.length - shown.length, "item")} in earlier bands`}
+        </Text>
+      )}
+      {work.length === 0 && (
+        <EmptyState icon="edit-note" message="No work seated. Add work or fill a sample day.">
+          <ButtonRow>
+            <Button label="Sample day" onPress={() => navigation.navigate("SampleDay")} />
+          </ButtonRow>
+        </EmptyState>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.xs },
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touch } from "@/components/ui/touch";
+import { usePalette } from "@/hooks/use-appearance";
+import type { Charge } from "@/rules/records";
+import { CHARGE_NAMES } from "@/rules/wording";
+import type { LocalDate } from "@/utils/dates";
+
+import { DateHeader } from "./date-header";
+
+export function SettingsButton(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Touch label="Settings" onPress={() => navigation.navigate("Settings")} style={styles.gear}>
+      <Icon name="settings" color={usePalette().quiet} />
+    </Touch>
+  );
+}
+
+interface Props {
+  readonly date: LocalDate;
+  readonly charge: Charge;
+}
+
+/** The open day's header, where its morning charge is changed. */
+export function RidgeHeader({ date, charge }: Props): ReactElement {
+  const navigation = useNavigation();
+  const morning = `${CHARGE_NAMES[charge]} morning`;
+  return (
+    <DateHeader date={date} corner={<SettingsButton />}>
+      <Touch
+        label={`${morning}, change morning charge`}
+        onPress={() => navigation.navigate("MorningCharge")}
+        style={styles.charge}
+      >
+        <Text size="small" tone="accent">
+          {morning}
+        </Text>
+        <Icon name="arrow-drop-down" size={20} color={usePalette().accent} />
+      </Touch>
+    </DateHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  gear: { alignItems: "center", justifyContent: "center" },
+  // The target reaches up behind the weekday, so it is full size without a gap above its words.
+  charge: { flexDirection: "row", alignItems: "flex-end", marginTop: -24, paddingTop: 24 },
+});

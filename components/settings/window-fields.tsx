@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Field } from "@/components/ui/field";
+import { Picker } from "@/components/ui/picker";
+import { Text } from "@/components/ui/text";
+import { SPACE } from "@/constants/sizes";
+import { useAppearance } from "@/hooks/use-appearance";
+import type { DayWindow } from "@/rules/contour";
+import { MIN_WINDOW_HOURS } from "@/rules/settings";
+
+const ENDS = [
+  { key: "windowStart", label: "Start" },
+  { key: "windowEnd", label: "End" },
+] as const;
+
+interface Props {
+  readonly window: DayWindow;
+  readonly problem: string | null;
+  readonly onChange: (change: Partial<DayWindow>) => void;
+}
+
+export function WindowFields({ window, problem, onChange }: Props): ReactElement {
+  const flexBasis = 132 * useAppearance().textScale;
+  return (
+    <Field label="Day window" aside={`${MIN_WINDOW_HOURS} hours or more`} error={problem}>
+      <View style={styles.row}>
+        {ENDS.map(({ key, label }) => (
+          <View key={key} style={[styles.end, { flexBasis }]}>
+            <Text size="small" tone="quiet">
+              {label}
+            </Text>
+            <Picker
+              label={label}
+              mode="time"
+              value={window[key]}
+              onChange={(time) => onChange({ [key]: time })}
+            />
+          </View>
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  end: { flexGrow: 1, flexShrink: 1, gap: SPACE.xs },
+});

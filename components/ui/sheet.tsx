@@ -1,0 +1,90 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useRef, useState, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { MAX_WIDTH, RADIUS, SPACE } from "@/constants/sizes";
+import { paletteStyles } from "@/hooks/use-appearance";
+
+import { Backdrop } from "./backdrop";
+import { ModalLayer } from "./modal-layer";
+import { SheetScroll } from "./sheet-scroll";
+import { Text } from "./text";
+
+interface Props extends PropsWithChildren {
+  readonly title: string;
+  readonly footer: ReactNode;
+  /** Called for a tap outside, Android's back button and Escape. */
+  readonly onDismiss: () => void;
+  /** A short question, centred. Otherwise the sheet rises from the bottom edge. */
+  readonly dialog?: boolean;
+}
+
+/** A footer that would take more of the room than this scrolls with the body. */
+const FOOTER_SHARE = 0.4;
+
+export function Sheet({ title, footer, onDismiss, dialog, children }: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const onTop = useIsFocused();
+  const [docked, setDocked] = useState(true);
+  const heights = useRef({ room: Infinity, footer: 0 });
+
+  function measure(part: "room" | "footer", event: LayoutChangeEvent): void {
+    heights.current[part] = event.nativeEvent.layout.height;
+    setDocked(heights.current.footer <= heights.current.room * FOOTER_SHARE);
+  }
+
+  const foot = (
+    <View
+      onLayout={(event) => measure("footer", event)}
+      style={[styles.footer, !dialog && styles.ruled]}
+    >
+      {footer}
+    </View>
+  );
+  const clearance = dialog
+    ? { marginTop: insets.top, marginBottom: insets.bottom }
+    : { marginTop: insets.top + SPACE.lg, paddingBottom: insets.bottom };
+
+  return (
+    <ModalLayer label={title} onTop={onTop} onDismiss={onDismiss}>
+      <View
+        onLayout={(event) => measure("room", event)}
+        style={[styles.room, dialog && styles.centre]}
+      >
+        <Backdrop onPress={onDismiss} />
+        <View style={[styles.card, dialog && styles.dialog, clearance]}>
+          <SheetScroll>
+            <View style={styles.body}>
+              <Text role="heading" size="title" bold centred>
+                {title}
+              </Text>
+              {children}
+            </View>
+            {!docked && foot}
+          </SheetScroll>
+          {docked && foot}
+        </View>
+      </View>
+    </ModalLayer>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  room: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
+  centre: { justifyContent: "center", padding: SPACE.lg },
+  card: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: MAX_WIDTH,
+    overflow: "hidden",
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: palette.page,
+  },
+  dialog: { maxWidth: 420, borderRadius: RADIUS.sheet, padding: SPACE.sm },
+  body: { gap: SPACE.lg, padding: SPACE.lg },
+  footer: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.sm },
+  ruled: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: palette.rule },
+}));

@@ -1,0 +1,39 @@
+import { use, useRef, type ReactElement, type ReactNode } from "react";
+import { TextInput, type TextInputProps, type View } from "react-native";
+
+import { usePalette } from "@/hooks/use-appearance";
+
+import { Field } from "./field";
+import { useInputStyles } from "./input-styles";
+import { KeepInViewContext } from "./sheet-scroll";
+
+// `maxLength` counts UTF-16 units, which splits emoji and breaks Korean input.
+interface Props extends Omit<TextInputProps, "style" | "maxLength"> {
+  readonly label: string;
+  readonly aside?: ReactNode;
+  readonly error: string | null;
+}
+
+export function TextField({ label, aside, error, ...input }: Props): ReactElement {
+  const styles = useInputStyles();
+  const palette = usePalette();
+  const keepInView = use(KeepInViewContext);
+  const field = useRef<View>(null);
+  return (
+    <Field ref={field} label={label} aside={aside} error={error}>
+      <TextInput
+        {...input}
+        aria-label={label}
+        placeholderTextColor={palette.quiet}
+        onFocus={() => keepInView(field.current)}
+        onBlur={() => keepInView(null)}
+        style={[
+          styles.box,
+          styles.text,
+          input.multiline && styles.lines,
+          !!error && styles.invalid,
+        ]}
+      />
+    </Field>
+  );
+}

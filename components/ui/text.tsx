@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
+
+import { FONT } from "@/constants/sizes";
+import { paletteStyles } from "@/hooks/use-appearance";
+import { scalable } from "@/lib/text-size";
+
+export type Tone = keyof ReturnType<typeof useTones>;
+
+interface Props extends TextProps {
+  readonly size?: keyof typeof FONT;
+  readonly tone?: Tone;
+  readonly bold?: boolean;
+  readonly italic?: boolean;
+  readonly centred?: boolean;
+}
+
+export function Text({
+  size = "body",
+  tone = "text",
+  bold,
+  italic,
+  centred,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const tones = useTones();
+  const marks = [bold && styles.bold, italic && styles.italic, centred && styles.centred];
+  return <NativeText {...rest} style={[sizes[size], tones[tone], marks, style]} />;
+}
+
+const sizes = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(FONT).map(([name, size]) => [name, { fontSize: scalable(size) }]),
+  ),
+);
+
+const styles = StyleSheet.create({
+  bold: { fontWeight: "700" },
+  italic: { fontStyle: "italic" },
+  centred: { textAlign: "center" },
+});
+
+const useTones = paletteStyles((palette) => ({
+  text: { color: palette.text },
+  quiet: { color: palette.quiet },
+  accent: { color: palette.accent },
+  onAccent: { color: palette.onAccent },
+  now: { color: palette.now },
+  done: { color: palette.done },
+  error: { color: palette.error },
+}));

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+
+import { TOUCH } from "@/constants/sizes";
+import { controlKeys } from "@/lib/control-keys";
+
+interface Props extends Omit<PressableProps, "style" | "onPress" | "role"> {
+  /** What a screen reader calls it. */
+  readonly label: string;
+  readonly onPress: () => void;
+  readonly role?: "button" | "checkbox" | "radio" | "switch";
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** Every control is one of these: named, large enough for a thumb, and dimmed while pressed. */
+export function Touch({ label, role = "button", onPress, style, ...rest }: Props): ReactElement {
+  return (
+    <Pressable
+      {...rest}
+      {...(role !== "button" && controlKeys.toggle(onPress))}
+      role={role}
+      aria-label={label}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.control, style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { minWidth: TOUCH, minHeight: TOUCH },
+  pressed: { opacity: 0.6 },
+});

@@ -1,0 +1,55 @@
+import Slider from "@react-native-community/slider";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Field } from "@/components/ui/field";
+import { useLineStyles } from "@/components/ui/line-styles";
+import { Text } from "@/components/ui/text";
+import { TOUCH } from "@/constants/sizes";
+import { usePalette } from "@/hooks/use-appearance";
+import { controlKeys } from "@/lib/control-keys";
+import { HEIGHT } from "@/rules/records";
+import { HEIGHTS } from "@/rules/wording";
+
+interface Props {
+  readonly weight: number;
+  readonly onChange: (weight: number) => void;
+}
+
+export function WeightSlider({ weight, onChange }: Props): ReactElement {
+  const palette = usePalette();
+  const { spread } = useLineStyles();
+  const { min, max } = HEIGHT;
+  const named = `${weight} · ${HEIGHTS.find(({ height }) => height === weight)?.name}`;
+  const step = (by: number) => onChange(Math.min(max, Math.max(min, weight + by)));
+  return (
+    <Field label="Weight" aside={named}>
+      <View>
+        <Slider
+          {...controlKeys.slider(step)}
+          accessibilityLabel="Weight"
+          aria-valuemin={min}
+          aria-valuemax={max}
+          aria-valuenow={weight}
+          aria-valuetext={named}
+          minimumValue={min}
+          maximumValue={max}
+          step={1}
+          tapToSeek
+          value={weight}
+          onValueChange={(value) => onChange(Math.round(value))}
+          minimumTrackTintColor={palette.accent}
+          maximumTrackTintColor={palette.quiet}
+          thumbTintColor={palette.accent}
+          style={styles.slider}
+        />
+        <View aria-hidden style={spread}>
+          <Text size="caption" tone="quiet">{`${min} Trough`}</Text>
+          <Text size="caption" tone="quiet">{`Crest ${max}`}</Text>
+        </View>
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ slider: { height: TOUCH } });

@@ -1,0 +1,19 @@
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
+export const RADIUS = { page: 6, control: 8, sheet: 16, pill: 24 } as const;
+export const FONT = {
+  hint: 11,
+  caption: 12,
+  small: 14,
+  body: 16,
+  line: 17,
+  heading: 18,
+  title: 20,
+  display: 24,
+  dayNumber: 32,
+  hero: 44,
+} as const;
+
+/** The smallest side of a control. */
+export const TOUCH = 44;
+/** How wide a page or a sheet grows on a tablet. */
+export const MAX_WIDTH = 640;

@@ -1,0 +1,29 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
+import { useStore } from "zustand";
+
+import { stepBeforePlanning } from "@/rules/opening";
+
+import { usePlanner, useStores } from "./use-stores";
+
+/**
+ * Brings up Open Day, or the prompt about an earlier day, once for each date. It waits while a
+ * form is open, and while the entry of a day just closed is being read.
+ */
+export function useDayPrompt(): void {
+  const navigation = useNavigation();
+  const uncovered = useIsFocused();
+  const justClosed = useStore(useStores().log, (log) => log.marked !== null);
+  const date = usePlanner((state) => state.date);
+  const step = usePlanner((state) => stepBeforePlanning(state.planner, state.closed, state.date));
+  const dayId = usePlanner((state) => state.planner.open?.day.id);
+  const asked = useRef<string | null>(null);
+
+  useEffect(() => {
+    const question = `${step} ${date}`;
+    if (!step || !uncovered || justClosed || asked.current === question) return;
+    asked.current = question;
+    if (dayId) navigation.navigate("EarlierDay", { dayId });
+    else navigation.navigate("OpenDay");
+  }, [navigation, step, date, dayId, uncovered, justClosed]);
+}

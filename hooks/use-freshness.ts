@@ -1,0 +1,49 @@
+import { useEffect } from "react";
+import { AppState } from "react-native";
+
+import type { Stores } from "@/stores/stores";
+
+const MINUTE_MS = 60_000;
+
+/** Reads storage and the clock at launch, on resume, each minute, and when another tab writes. */
+export function useFreshness({
+  device,
+  repository,
+  clock,
+  planner,
+  draft,
+  log,
+  undo,
+}: Stores): void {
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+
+    function tick(): void {
+      clearTimeout(timer);
+      const sinceMinute = Date.parse(clock.look().instant) % MINUTE_MS;
+      timer = setTimeout(tick, MINUTE_MS - sinceMinute);
+    }
+
+    async function reload(): Promise<void> {
+      await planner.load();
+      const { open } = planner.getState().planner;
+      if (open) await draft.load(open.day.id);
+    }
+
+    tick();
+    void planner.load().then(repository.recover);
+    const stopListening = device.otherTabs.onWrite(reload);
+    const resumes = AppState.addEventListener("change", (state) => {
+      if (state !== "active") return;
+      tick();
+      log.setState({ marked: null });
+      void reload();
+    });
+    return () => {
+      clearTimeout(timer);
+      stopListening();
+      resumes.remove();
+      undo.withdraw();
+    };
+  }, [device, repository, clock, planner, draft, log, undo]);
+}
