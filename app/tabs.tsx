@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { enableScreens } from "react-native-screens";
 
 import { Icon, type IconName } from "@/components/ui/icon";
+import { FONT } from "@/constants/sizes";
 import { usePalette } from "@/hooks/use-appearance";
 import { useDayPrompt } from "@/hooks/use-day-prompt";
 
@@ -52,7 +53,7 @@ export function Tabs(): ReactElement {
           tabBarAllowFontScaling: false,
           tabBarInactiveTintColor: quiet,
           tabBarLabelPosition: "below-icon",
-          tabBarLabelStyle: { fontSize: 12 },
+          tabBarLabelStyle: { fontSize: FONT.caption, fontFamily: "System" },
           tabBarStyle: { height: BAR_HEIGHT + bottom },
           tabBarIcon: ({ color }) => <Icon name={ICONS[route.name]} color={color} size={28} />,
         })}

@@ -7,7 +7,7 @@ const NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 /** Launches the Chromium named by `CHROMIUM`, or the one on PATH. */
 export function chromiumOptions(): LaunchOptions {
-  const folders = (process.env.PATH ?? "").split(delimiter);
+  const folders: string[] = (process.env.PATH ?? "").split(delimiter);
   const executablePath =
     process.env.CHROMIUM ??
     NAMES.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);

@@ -21,7 +21,7 @@ export function EditWorkSheet({ navigation, route }: RouteProps<"EditWork">): Re
   const item = useWorkItem(route.params?.id);
   const [id] = useState(() => item?.id ?? device.newId());
   const [edits, setEdits] = useState<Partial<WorkInput>>({});
-  const [checked, setChecked] = useState(false);
+  const [refusals, setRefusals] = useState(0);
   const [asking, setAsking] = useState(false);
   const input = { ...inputFor(item), ...edits };
   const toTabs = () => navigation.popToTop();
@@ -32,8 +32,7 @@ export function EditWorkSheet({ navigation, route }: RouteProps<"EditWork">): Re
   }
 
   function save(): void {
-    setChecked(true);
-    if (inputProblem(input)) return;
+    if (inputProblem(input)) return setRefusals(refusals + 1);
     submit(() => (item ? actions.editWork(id, input) : actions.addWork(id, input)), toTabs);
   }
 
@@ -58,7 +57,7 @@ export function EditWorkSheet({ navigation, route }: RouteProps<"EditWork">): Re
   );
   return (
     <Sheet title={item ? "Edit work" : "Add work"} onDismiss={dismiss} footer={footer}>
-      <WorkForm item={item} input={input} checked={checked} onChange={edit} />
+      <WorkForm item={item} input={input} refusals={refusals} onChange={edit} />
       {item && (
         <ButtonRow>
           <Button

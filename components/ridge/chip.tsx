@@ -1,6 +1,7 @@
 import { memo, useState, type ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
+import { TapArea } from "@/components/ui/tap-area";
 import { Text } from "@/components/ui/text";
 import { paletteStyles } from "@/hooks/use-appearance";
 
@@ -31,23 +32,18 @@ export const Chip = memo(function Chip({
   if (!moved && (first.left !== left || first.bottom !== bottom || first.width !== width))
     setMoved(true);
 
-  const words = (
-    <Text
-      numberOfLines={2}
-      allowFontScaling={false}
-      centred
-      tone={done ? "quiet" : "text"}
-      style={[styles.text, done && styles.done]}
-    >
-      {text}
-    </Text>
-  );
-  const face = onOpen ? (
-    <Pressable accessible={false} tabIndex={-1} onPress={() => onOpen(id)} style={styles.chip}>
-      {words}
-    </Pressable>
-  ) : (
-    <View style={styles.chip}>{words}</View>
+  const face = (
+    <TapArea onPress={onOpen && (() => onOpen(id))} style={styles.chip}>
+      <Text
+        numberOfLines={2}
+        allowFontScaling={false}
+        centred
+        tone={done ? "quiet" : "text"}
+        style={[styles.text, done && styles.done]}
+      >
+        {text}
+      </Text>
+    </TapArea>
   );
 
   // A chip that has never moved is a plain view, so the motion library stays out of start-up.

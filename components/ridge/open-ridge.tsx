@@ -85,7 +85,7 @@ export function OpenRidge({ plan: { day, bands, work }, save }: Props): ReactEle
         </Text>
       )}
       {work.length === 0 && (
-        <EmptyState icon="edit-note" message="No work seated. Add work or fill a sample day.">
+        <EmptyState icon="edit-note" message={"No work seated.\nAdd work or fill a sample day."}>
           <ButtonRow>
             <Button label="Sample day" onPress={() => navigation.navigate("SampleDay")} />
           </ButtonRow>

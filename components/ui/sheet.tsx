@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_WIDTH, RADIUS, SPACE } from "@/constants/sizes";
 import { paletteStyles } from "@/hooks/use-appearance";
 
-import { Backdrop } from "./backdrop";
 import { ModalLayer } from "./modal-layer";
 import { SheetScroll } from "./sheet-scroll";
+import { TapArea } from "./tap-area";
 import { Text } from "./text";
 
 interface Props extends PropsWithChildren {
@@ -53,7 +53,11 @@ export function Sheet({ title, footer, onDismiss, dialog, children }: Props): Re
         onLayout={(event) => measure("room", event)}
         style={[styles.room, dialog && styles.centre]}
       >
-        <Backdrop onPress={onDismiss} />
+        <TapArea
+          testID="backdrop"
+          onPress={onDismiss}
+          style={[StyleSheet.absoluteFill, styles.scrim]}
+        />
         <View style={[styles.card, dialog && styles.dialog, clearance]}>
           <SheetScroll>
             <View style={styles.body}>
@@ -73,6 +77,7 @@ export function Sheet({ title, footer, onDismiss, dialog, children }: Props): Re
 
 const useStyles = paletteStyles((palette) => ({
   room: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
+  scrim: { backgroundColor: palette.scrim },
   centre: { justifyContent: "center", padding: SPACE.lg },
   card: {
     flexShrink: 1,

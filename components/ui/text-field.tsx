@@ -1,4 +1,4 @@
-import { use, useRef, type ReactElement, type ReactNode } from "react";
+import { use, useRef, type ReactElement, type ReactNode, type Ref } from "react";
 import { TextInput, type TextInputProps, type View } from "react-native";
 
 import { usePalette } from "@/hooks/use-appearance";
@@ -12,6 +12,7 @@ interface Props extends Omit<TextInputProps, "style" | "maxLength"> {
   readonly label: string;
   readonly aside?: ReactNode;
   readonly error: string | null;
+  readonly ref?: Ref<TextInput>;
 }
 
 export function TextField({ label, aside, error, ...input }: Props): ReactElement {

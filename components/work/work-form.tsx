@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { useEffect, useEffectEvent, useRef, type ReactElement } from "react";
+import type { TextInput } from "react-native";
 
 import { Choices, type Choice } from "@/components/ui/choices";
 import { Field } from "@/components/ui/field";
@@ -21,12 +22,23 @@ interface Props {
   /** The item being edited, if it is not new. */
   readonly item: WorkItem | undefined;
   readonly input: WorkInput;
-  /** True once Save has been tried, after which each field shows its problem. */
-  readonly checked: boolean;
+  /** How often Save has been refused. From the first time, each field shows its problem. */
+  readonly refusals: number;
   readonly onChange: (change: Partial<WorkInput>) => void;
 }
 
-export function WorkForm({ item, input, checked, onChange }: Props): ReactElement {
+export function WorkForm({ item, input, refusals, onChange }: Props): ReactElement {
+  const title = useRef<TextInput>(null);
+  const minutes = useRef<TextInput>(null);
+  const titleProblem = refusals > 0 ? readTitle(input.title).problem : null;
+  const minutesProblem = refusals > 0 ? readMinutes(input.minutes).problem : null;
+
+  // The field at fault may be scrolled out of sight, so each refusal goes to it.
+  const goToProblem = useEffectEvent(() => (titleProblem ? title : minutes).current?.focus());
+  useEffect(() => {
+    if (refusals > 0) goToProblem();
+  }, [refusals]);
+
   return (
     <>
       <TextField
@@ -34,8 +46,9 @@ export function WorkForm({ item, input, checked, onChange }: Props): ReactElemen
         autoFocus={!item}
         returnKeyType="done"
         value={input.title}
-        error={checked ? readTitle(input.title).problem : null}
-        onChangeText={(title) => onChange({ title })}
+        ref={title}
+        error={titleProblem}
+        onChangeText={(text) => onChange({ title: text })}
       />
       <WeightSlider weight={input.weight} onChange={(weight) => onChange({ weight })} />
       <TextField
@@ -45,8 +58,9 @@ export function WorkForm({ item, input, checked, onChange }: Props): ReactElemen
         returnKeyType="done"
         selectTextOnFocus
         value={input.minutes}
-        error={checked ? readMinutes(input.minutes).problem : null}
-        onChangeText={(minutes) => onChange({ minutes })}
+        ref={minutes}
+        error={minutesProblem}
+        onChangeText={(text) => onChange({ minutes: text })}
       />
       {item?.status !== "parked" && (
         <>
