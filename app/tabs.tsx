@@ -17,7 +17,7 @@ import { ParkedScreen } from "./screens/parked-screen";
 import { RidgeScreen } from "./screens/ridge-screen";
 
 // Off by default in a browser, where the keyboard could then reach the tabs that are not showing.
-enableScreens();
+if (Platform.OS === "web") enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

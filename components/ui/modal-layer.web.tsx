@@ -8,8 +8,13 @@ document.addEventListener(
   "click",
   (event) => {
     const layer = (event.target as Element).closest("dialog");
-    if (event.detail > 1 && layer !== tappedLayer) event.stopPropagation();
-    else tappedLayer = layer;
+    if (event.detail > 1 && layer !== tappedLayer) {
+      event.stopPropagation();
+      // A tab is a link, which the browser would otherwise follow.
+      event.preventDefault();
+    } else {
+      tappedLayer = layer;
+    }
   },
   true,
 );
