@@ -1,0 +1,111 @@
+import { expect } from "@playwright/test";
+
+import { storeIn } from "@/scripts/web-build";
+
+/** Runs in the page: lets a test make writes or captures fail. */
+function installFaults() {
+  window.faults = {};
+  const failing = (owner, method, fault) => {
+    const real = owner[method];
+    owner[method] = function (...args) {
+      if (window.faults[fault]) throw new DOMException("broken", "QuotaExceededError");
+      return real.apply(this, args);
+    };
+  };
+  failing(Storage.prototype, "setItem", "writes");
+  failing(HTMLCanvasElement.prototype, "toDataURL", "capture");
+}
+
+/** Plays a scenario on the web build. Times are UTC unless they carry an offset. */
+export function browserUser(page, site) {
+  const instant = (at) => new Date(at.length > 16 ? at : `${at}Z`);
+  const role = (kind, name, root = page) => root.getByRole(kind, { name, exact: true });
+  const control = (kind, name, group) => role(kind, name, group ? role("radiogroup", group) : page);
+  const field = (label) => page.getByLabel(label, { exact: true });
+  // What lies behind a sheet or on another tab is hidden from readers, and so from scenarios.
+  const text = (words) =>
+    page
+      .getByText(words, { exact: true })
+      .and(page.locator(':not([aria-hidden="true"] *)'))
+      .filter({ visible: true });
+  const launched = () => page.getByRole("button").first().waitFor();
+  /** Waits for writes that are queued behind the lock between tabs. */
+  const saved = () =>
+    page.evaluate(
+      () =>
+        new Promise((done) =>
+          setTimeout(() => navigator.locks.query().then(() => setTimeout(done))),
+        ),
+    );
+
+  return {
+    page,
+    expect,
+    async start({ at, stored = [] }) {
+      await storeIn(page.context(), site, stored);
+      await page.bringToFront();
+      await page.addInitScript(installFaults);
+      await page.clock.install({ time: instant(at) });
+      await page.goto(site.origin);
+      await launched();
+    },
+    async restart(at) {
+      await saved();
+      if (at) await page.clock.setSystemTime(instant(at));
+      await page.reload();
+      await launched();
+    },
+    async resumeAt(at) {
+      await saved();
+      await page.clock.setSystemTime(instant(at));
+      await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+    },
+    async waitUntil(at) {
+      await page.clock.setSystemTime(instant(at));
+      await page.clock.fastForward(60_000);
+    },
+    wait: (ms) => page.clock.fastForward(ms),
+
+    tap: (name, kind = "button") => role(kind, name).click().then(saved),
+    doubleTap: (name) => role("button", name).dblclick({ delay: 80 }),
+    choose: (name, group) => control("radio", name, group).click().then(saved),
+    goTo: (tab) => role("tab", tab).click(),
+    type: (label, words) => role("textbox", label).fill(words),
+    async setWeight(weight) {
+      const slider = role("slider", "Weight");
+      const by = weight - Number(await slider.getAttribute("aria-valuenow"));
+      for (let i = 0; i < Math.abs(by); i++)
+        await slider.press(by > 0 ? "ArrowRight" : "ArrowLeft");
+    },
+    pick: (label, value) => field(label).fill(value),
+    tapOutside: () => page.mouse.click(5, 5),
+    back: () => page.keyboard.press("Escape"),
+    async share() {
+      const fails = await page.evaluate(() => window.faults.capture);
+      const download = fails ? null : page.waitForEvent("download");
+      await role("button", "Share snapshot").click();
+      return (await download)?.suggestedFilename();
+    },
+
+    sees: (words) => expect(text(words).first()).toBeVisible(),
+    misses: (words) => expect(text(words)).toHaveCount(0),
+    counts: (kind, name, count) => expect(role(kind, name)).toHaveCount(count),
+    checks: (kind, name, checked, group) =>
+      expect(control(kind, name, group)).toBeChecked({ checked }),
+    reads: (label, words) => expect(role("textbox", label)).toHaveValue(words),
+
+    async goOffline() {
+      await page.evaluate(() => document.fonts.ready);
+      const requests = [];
+      page.on(
+        "request",
+        (request) => /^(data|blob):/.test(request.url()) || requests.push(request.url()),
+      );
+      await page.context().setOffline(true);
+      return requests;
+    },
+    stored: () => saved().then(() => page.evaluate(() => ({ ...localStorage }))),
+    breaks: (what, broken = true) =>
+      page.evaluate(([key, value]) => (window.faults[key] = value), [what, broken]),
+  };
+}

@@ -1,0 +1,17 @@
+import { acceptance } from "@/tests/scenarios/acceptance";
+import { closing } from "@/tests/scenarios/closing";
+import { evenings } from "@/tests/scenarios/evenings";
+import { planning } from "@/tests/scenarios/planning";
+import { storedData } from "@/tests/scenarios/stored-data";
+
+import { test } from "./fixtures";
+
+for (const [name, play] of Object.entries({
+  ...acceptance,
+  ...closing,
+  ...evenings,
+  ...planning,
+  ...storedData,
+})) {
+  test(name, ({ user }) => play(user));
+}

@@ -1,0 +1,36 @@
+const shared = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  modulePathIgnorePatterns: ["<rootDir>/dist"],
+};
+
+/** The screens, on one phone's preset and through the React Compiler, as they ship. */
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/tests/screens/**/*.test.js"],
+  resolver: "react-native-worklets/jest/resolver.js",
+  setupFilesAfterEnv: ["<rootDir>/tests/support/phone-setup.js"],
+  transform: {
+    "\\.[jt]sx?$": [
+      "babel-jest",
+      { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+    ],
+  },
+  transformIgnorePatterns: [
+    "/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation))",
+  ],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: "logic",
+      testMatch: ["<rootDir>/tests/rules/**/*.test.js"],
+    },
+    phone("ios"),
+    phone("android"),
+  ],
+};

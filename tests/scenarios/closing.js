@@ -1,0 +1,221 @@
+import {
+  addWork,
+  begin,
+  beginWithSample,
+  closeDay,
+  FAILED,
+  finds,
+  januaryOf,
+  lacks,
+  MONDAY,
+  openDay,
+  openWork,
+  storedList,
+  TUESDAY,
+} from "./steps";
+
+const FAMILY = "👨‍👩‍👧‍👦";
+
+const draftSurvives = (interrupt) => async (user) => {
+  await beginWithSample(user);
+  const { workItems } = await user.stored();
+  await user.tap("Close day");
+  await user.choose("High", "Evening charge");
+  await user.choose("Drop", "Team sync");
+  await user.type("Note", "Half a thought\nand more ");
+  await interrupt(user);
+  await lacks(user, "button", "Confirm");
+  user.expect((await user.stored()).workItems).toBe(workItems);
+  await user.tap("Close day");
+  await user.checks("radio", "High", true, "Evening charge");
+  await user.checks("radio", "Drop", true, "Team sync");
+  await user.reads("Note", "Half a thought\nand more ");
+};
+
+export const closing = {
+  async "four taps close a day, which is then read-only"(user) {
+    await beginWithSample(user);
+    await closeDay(user);
+    await user.sees("Just closed");
+    await finds(user, "button", "Monday 4 January 2027, morning Steady, evening Low, fit 93%");
+    user
+      .expect((await storedList(user, "parkedItems")).map((item) => item.parkedUntil))
+      .toEqual(Array(8).fill(TUESDAY));
+    await user.goTo("Ridge");
+    await user.sees("Closed · even contour");
+    await lacks(user, "checkbox", /./);
+    await lacks(user, "button", /^(Add work|Close day|Sample day)$/);
+  },
+
+  async "the fit is explained, and unfolds to each seat"(user) {
+    await beginWithSample(user);
+    await user.tap("Close day");
+    await user.sees("Close Monday 4 January");
+    await user.sees("5 of 8 seats matched their band, and Read paper cost the most.");
+    await user.misses(/not how much got done/);
+    await user.tap("How each seat matched");
+    await user.sees("Weight 3 on elev 2 · 45 min · 75% match");
+    await user.sees(/^Fit measures seating, not how much got done/);
+  },
+
+  async "a day with a note and no work has no fit"(user) {
+    await begin(user);
+    await user.tap("Close day");
+    await user.sees("Nothing is seated, so there is no fit to measure.");
+    await user.choose("Steady", "Evening charge");
+    await user.type("Note", "  Travel day.\n<b>Nothing</b> planned.  ");
+    await user.tap("Confirm");
+    await user.tap("Monday 4 January 2027, morning Steady, evening Steady, no fit");
+    await user.sees("—");
+    await user.sees("Travel day. <b>Nothing</b> planned.");
+    user.expect((await januaryOf(user))[0].day.note).toBe("Travel day.\n<b>Nothing</b> planned.");
+  },
+
+  async "Confirm says what is missing, and Park the rest leaves decided rows alone"(user) {
+    await beginWithSample(user);
+    await user.tap("Code review", "checkbox");
+    await user.tap("Close day");
+    for (const charge of ["Low", "Steady", "High"]) await user.checks("radio", charge, false);
+    await user.sees("Morning was Steady");
+    await user.tap("Confirm");
+    await user.sees("To confirm, choose an evening charge and decide on 7 items.");
+    await user.choose("Drop", "Team sync");
+    await user.choose("Done", "Read paper");
+    await user.tap("Park the rest");
+    await user.sees("2 done · 5 parked · 1 dropped");
+    await user.sees("To confirm, choose an evening charge.");
+    user.expect(await januaryOf(user)).toEqual([]);
+  },
+
+  async "a park date can be changed, or made Someday"(user) {
+    await beginWithSample(user);
+    await user.tap("Close day");
+    await user.tap("Park the rest");
+    await user.tap("Park Team sync until Tue 5 Jan, change date");
+    await user.pick("Date", MONDAY);
+    await user.tap("Confirm");
+    await user.sees("Choose a later date");
+    await user.pick("Date", "2027-01-08");
+    await user.tap("Confirm");
+    await user.tap(/^Park Read paper/);
+    await user.choose("Someday");
+    await user.tap("Confirm");
+    await user.tap("Park the rest");
+    await user.choose("Low", "Evening charge");
+    await user.tap("Confirm");
+    const parked = await storedList(user, "parkedItems");
+    user
+      .expect(Object.fromEntries(parked.map((item) => [item.title, item.parkedUntil])))
+      .toMatchObject({
+        "Team sync": "2027-01-08",
+        "Read paper": null,
+        "Code review": TUESDAY,
+      });
+  },
+
+  async "a note of 281 characters is refused whole, and 280 saves intact"(user) {
+    const note = "a".repeat(279) + FAMILY;
+    await begin(user);
+    await user.tap("Close day");
+    await user.choose("Low", "Evening charge");
+    await user.type("Note", `${note}!`);
+    await user.tap("Confirm");
+    await user.sees("281 / 280");
+    await user.sees("The note is 1 character over the limit of 280.");
+    await user.reads("Note", `${note}!`);
+    await user.type("Note", note);
+    await user.sees("280 / 280");
+    await user.tap("Confirm");
+    user.expect((await januaryOf(user)).map(({ day }) => day.note)).toEqual([note]);
+  },
+
+  async "a double tap on Confirm logs the day once"(user) {
+    await begin(user);
+    await user.tap("Close day");
+    await user.choose("Low", "Evening charge");
+    await user.doubleTap("Confirm");
+    await user.sees("Just closed");
+    user.expect(await januaryOf(user)).toHaveLength(1);
+  },
+
+  "the draft survives Cancel": draftSurvives((user) => user.tap("Cancel")),
+  "the draft survives a tap outside": draftSurvives((user) => user.tapOutside()),
+  "the draft survives the back button": draftSurvives((user) => user.back()),
+  "the draft survives a kill": draftSurvives((user) => user.restart()),
+
+  async "the draft copes with work added, ticked and deleted, and a park date that has passed"(
+    user,
+  ) {
+    await beginWithSample(user);
+    await user.tap("Close day");
+    await user.choose("Drop", "Team sync");
+    await user.tap("Park the rest");
+    await user.tap("Cancel");
+    await user.tap("Team sync", "checkbox");
+    await openWork(user, "Read paper");
+    await user.tap("Delete");
+    await addWork(user, "Late idea");
+    await user.restart("2027-01-07T08:00");
+    await user.tap("Close that day");
+    await user.sees("1 done · 6 parked · 0 dropped");
+    await user.sees("To confirm, choose an evening charge and decide on 1 item.");
+    await finds(user, "button", "Park Code review until Thu 7 Jan, change date");
+  },
+
+  async "a tray item can be parked or dropped, not done"(user) {
+    await begin(user);
+    await addWork(user, "Leftover");
+    await closeDay(user);
+    await user.restart(`${TUESDAY}T08:00`);
+    await openDay(user);
+    await user.tap("Close day");
+    await finds(user, "radio", "Drop");
+    await lacks(user, "radio", "Done");
+    await user.sees("—");
+  },
+
+  async "a failed close keeps the sheet as it was, and a retry works"(user) {
+    await beginWithSample(user);
+    await user.tap("Close day");
+    await user.breaks("writes");
+    await user.choose("Low", "Evening charge");
+    await user.tap("Park the rest");
+    await user.type("Note", "Keep me");
+    await user.tap("Confirm");
+    await user.sees(FAILED);
+    await user.reads("Note", "Keep me");
+    user.expect(await januaryOf(user)).toEqual([]);
+    await user.breaks("writes", false);
+    await user.tap("Confirm");
+    await user.sees("Just closed");
+    await user.sees("Keep me");
+  },
+
+  async "a logged day keeps its own record of each item"(user) {
+    await begin(user);
+    await addWork(user, "Finished", { weight: 5, minutes: 90, band: 3 });
+    await addWork(user, "Carried", { weight: 5, minutes: 30, band: 1 });
+    await addWork(user, "Abandoned", { weight: 3, minutes: 60, band: 2 });
+    await user.tap("Finished", "checkbox");
+    await user.tap("Close day");
+    await user.choose("Drop", "Abandoned");
+    await user.tap("Cancel");
+    await closeDay(user);
+    await user.goTo("Parked");
+    await user.tap("Delete: Carried");
+    await user.goTo("Log");
+    await user.tap(/fit 79%$/);
+    await finds(user, "img", "Ridge with elevations 2, 4, 5, 5, 4, 2, and 3 items seated");
+    for (const text of [
+      "Weight 5 on elev 2 · 30 min · 25% match",
+      "Weight 3 on elev 4 · 60 min · 75% match",
+      "Weight 5 on elev 5 · 90 min · 100% match",
+      "Carried",
+      "Done",
+      "Parked",
+      "Dropped",
+    ]) {
+      await user.sees(text);
+    }
+  },
+};

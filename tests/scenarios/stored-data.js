@@ -1,0 +1,57 @@
+import { makeHistory } from "@/scripts/history";
+
+import { closeDay, finds, lacks, MONDAY } from "./steps";
+
+async function startOn(user, changes) {
+  const history = await makeHistory({ today: MONDAY, days: 6 });
+  const stored = { ...Object.fromEntries(history), ...changes(history) };
+  await user.start({ at: `${MONDAY}T09:00`, stored: Object.entries(stored) });
+  return stored;
+}
+
+const refuses = (changes, message) => async (user) => {
+  const stored = await startOn(user, () => changes);
+  await user.sees(message);
+  await user.tap("Try again");
+  await user.sees(message);
+  user.expect(await user.stored()).toEqual(stored);
+};
+
+export const storedData = {
+  "a damaged key is reported and left alone": refuses(
+    { workItems: '[{"id":' },
+    /\(workItems\) is damaged/,
+  ),
+  "a wrong shape is reported and left alone": refuses(
+    { settings: "[]" },
+    /\(settings\) is damaged/,
+  ),
+  "a newer schema is reported and left alone": refuses(
+    { schemaVersion: "2" },
+    /newer version of this app/,
+  ),
+
+  async "a damaged month stops neither today's close nor the other months"(user) {
+    await startOn(user, () => ({ "archive:2027-01:0": "{oops" }));
+    await closeDay(user);
+    await user.sees(/^Some days of January 2027 can't be read/);
+    await finds(user, "button", /^Monday 4 January 2027/);
+    await finds(user, "button", /^Thursday 31 December 2026/);
+    await lacks(user, "button", /^Sunday 3 January/);
+    user.expect((await user.stored())["archive:2027-01:0"]).toBe("{oops");
+  },
+
+  async "a damaged draft is reported, left alone, and does not stop the close"(user) {
+    let key;
+    await startOn(user, (history) => {
+      key = `draft:${JSON.parse(history.get("days"))[0].id}`;
+      return { [key]: "{oops" };
+    });
+    await user.tap("Close day");
+    await user.sees(/saved draft is damaged/);
+    await user.tap("Cancel");
+    await closeDay(user);
+    await user.sees("Just closed");
+    user.expect((await user.stored())[key]).toBe("{oops");
+  },
+};

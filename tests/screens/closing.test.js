@@ -1,0 +1,4 @@
+import { closing } from "../scenarios/closing";
+import { onPhone } from "../support/phone-user";
+
+onPhone(closing);

@@ -1,0 +1,4 @@
+import { storedData } from "../scenarios/stored-data";
+import { onPhone } from "../support/phone-user";
+
+onPhone(storedData);

@@ -1,0 +1,28 @@
+require("react-native-reanimated").setUpTests();
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+// The picker is native on both phones. iOS's becomes a view that holds its props.
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: require("react-native").View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+// The icon font loads in the background, outside any test's control.
+jest.mock("expo-font", () => ({ isLoaded: () => true }));
+
+let complaints;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  complaints = [];
+  for (const level of ["warn", "error"]) {
+    jest.spyOn(console, level).mockImplementation((...words) => complaints.push(words.join(" ")));
+  }
+});
+
+afterEach(() => expect(complaints).toEqual([]));
