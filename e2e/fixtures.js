@@ -8,6 +8,7 @@ export { expect };
 
 export const test = base.extend({
   site: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const site = await serveBuild();
       await provide(site);
